@@ -1,0 +1,38 @@
+import { Text, type TextProps } from 'react-native';
+
+import type { ColorName } from '../../theme/colors';
+import { fontScaleLimits, typography, type TextVariant } from '../../theme/typography';
+import { useTheme } from '../../theme/useTheme';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+  /** For text in a cell that cannot grow with the system's font size. */
+  isFixedSize?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  isFixedSize,
+  style,
+  ...textProps
+}: Props) {
+  const { colors } = useTheme();
+  const isLarge = typography[variant].fontSize >= typography.heading.fontSize;
+  const scaleLimit = isLarge ? fontScaleLimits.large : fontScaleLimits.body;
+  return (
+    <Text
+      maxFontSizeMultiplier={isFixedSize ? fontScaleLimits.fixed : scaleLimit}
+      style={[
+        typography[variant],
+        { color: colors[color], flexShrink: 1, maxWidth: '100%' },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
