@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { Switch } from 'react-native';
+
+import { Banner } from '../../components/common/Banner';
+import { Section } from '../../components/common/Section';
+import { RowGroup, SettingsRow } from '../../components/common/SettingsRow';
+import { useActions, useAppState, useServices } from '../../hooks/useAppStore';
+import { useI18n } from '../../hooks/useI18n';
+import { useTheme } from '../../theme/useTheme';
+import { useSystemSettings } from './useSystemSettings';
+
+export function ReminderSection() {
+  const { t, formatTime } = useI18n();
+  const { colors } = useTheme();
+  const { TimePicker } = useServices();
+  const { updateReminder } = useActions();
+  const { openAppSettings, openExactAlarmSettings } = useSystemSettings();
+  const settings = useAppState((state) => state.data.settings);
+  const isBlocked = useAppState((state) => state.isReminderBlocked);
+  const uses24HourClock = useAppState((state) => state.locale.uses24HourClock);
+  // A controlled switch or wheel would jump back while its change waits in the write queue.
+  const [draft, setDraft] = useState<Parameters<typeof updateReminder>[0] | null>(null);
+  const isEnabled = draft?.reminderEnabled ?? (settings.reminderEnabled && !isBlocked);
+  const time = draft?.reminderTime ?? settings.reminderTime;
+
+  async function changeReminder(fields: NonNullable<typeof draft>) {
+    const nextDraft = { ...draft, ...fields };
+    setDraft(nextDraft);
+    await updateReminder(fields);
+    setDraft((latestDraft) => (latestDraft === nextDraft ? null : latestDraft));
+  }
+
+  return (
+    <Section label={t('reminder.section')}>
+      {isBlocked && (
+        <Banner
+          icon="notifications-off-outline"
+          title={t('reminder.blockedTitle')}
+          message={t('reminder.blockedMessage')}
+          action={{ title: t('reminder.openSettings'), onPress: openAppSettings }}
+        />
+      )}
+      <RowGroup>
+        <SettingsRow
+          icon="notifications"
+          title={t('reminder.toggle')}
+          control={
+            <Switch
+              aria-label={t('reminder.toggle')}
+              value={isEnabled}
+              trackColor={{ false: colors.outline, true: colors.successFill }}
+              thumbColor={colors.onSuccess}
+              onValueChange={(reminderEnabled) => changeReminder({ reminderEnabled })}
+            />
+          }
+        />
+        <SettingsRow
+          icon="time"
+          title={t('reminder.time')}
+          control={
+            <TimePicker
+              label={t('reminder.time')}
+              time={time}
+              formattedTime={formatTime(time)}
+              uses24HourClock={uses24HourClock}
+              onChange={(reminderTime) => changeReminder({ reminderTime })}
+            />
+          }
+        />
+        {isEnabled && openExactAlarmSettings && (
+          <SettingsRow
+            icon="alarm"
+            title={t('reminder.exactAlarm')}
+            caption={t('reminder.exactAlarmHint')}
+            onPress={openExactAlarmSettings}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
