@@ -1,0 +1,3 @@
+import { spawnExpo } from './expoCli';
+
+spawnExpo(process.argv.slice(2)).on('exit', (exitCode) => process.exit(exitCode ?? 1));
