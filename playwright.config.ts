@@ -21,9 +21,10 @@ export default defineConfig({
     viewport: PHONE,
   },
   webServer: {
-    command: `npm run preview:export && npm run expo -- serve dev --port ${PORT}`,
+    command: `npm run preview:export && npm run expo -- serve dev/dist --port ${PORT}`,
     port: PORT,
     timeout: 300_000,
+    reuseExistingServer: !process.env.CI,
   },
   projects: [
     { name: 'flows', testIgnore: 'screens.spec.ts' },
