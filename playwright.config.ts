@@ -12,6 +12,7 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
+  workers: '100%',
   use: {
     baseURL: `http://localhost:${PORT}`,
     launchOptions: getLaunchOptions(),

@@ -1,3 +1,5 @@
+import './phoneControls.css';
+
 import { registerRootComponent } from 'expo';
 import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';

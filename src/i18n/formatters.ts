@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { fr } from 'date-fns/locale/fr';
 
+import { getMonthStart } from '../domain/calendar';
 import {
   DAYS_PER_WEEK,
   listWeekdaysFrom,
@@ -23,12 +24,14 @@ const DAY_FIRST_PATTERNS = {
   weekdayShort: 'EEE',
   weekdayNarrow: 'EEEEE',
   dayOfMonth: 'd',
+  rangeStart: 'd',
 };
 
 const MONTH_FIRST_PATTERNS = {
   ...DAY_FIRST_PATTERNS,
   weekdayDate: 'EEEE, MMMM d',
   dayMonth: 'MMMM d',
+  rangeStart: 'MMMM d',
   full: 'MMMM d, yyyy',
   short: 'MMM d, yyyy',
 };
@@ -52,13 +55,15 @@ export function createFormatters(settings: LocaleSettings) {
   function formatDate(date: LocalDate, style: DateStyle): string {
     // French writes the first of the month as an ordinal: "1er mars".
     const pattern =
-      isFrench && date.endsWith('-01') ? patterns[style].replace('d ', 'do ') : patterns[style];
+      isFrench && date.endsWith('-01') && style !== 'dayOfMonth'
+        ? patterns[style].replace('d', 'do')
+        : patterns[style];
     return format(parseLocalDate(date), pattern, { locale: isFrench ? fr : enUS });
   }
 
   /** Leaves out the year when it is the current one. */
   function formatRecentDate(date: LocalDate, today: LocalDate): string {
-    return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'full');
+    return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'short');
   }
 
   function formatWeekday(weekday: number, style: DateStyle): string {
@@ -77,9 +82,13 @@ export function createFormatters(settings: LocaleSettings) {
   }
 
   function formatDateRange(startDate: LocalDate, endDate: LocalDate, today: LocalDate): string {
-    const start = formatRecentDate(startDate, today);
-    if (startDate === endDate) return start;
-    return t('daysOff.range', { start, end: formatRecentDate(endDate, today) });
+    const end = formatRecentDate(endDate, today);
+    if (startDate === endDate) return end;
+    const isSameMonth = getMonthStart(startDate) === getMonthStart(endDate);
+    const start = isSameMonth
+      ? formatDate(startDate, 'rangeStart')
+      : formatRecentDate(startDate, today);
+    return t('daysOff.range', { start, end });
   }
 
   function formatTime(time: string): string {

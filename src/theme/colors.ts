@@ -11,7 +11,7 @@ const fixedColors = {
   successFill: '#188046',
   successBorder: '#4CC77B',
   onSuccess: '#FFFFFF',
-  scrim: 'rgba(8, 23, 48, 0.66)',
+  scrim: 'rgba(3, 9, 20, 0.68)',
   transparent: 'transparent',
 };
 

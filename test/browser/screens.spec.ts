@@ -10,13 +10,13 @@ const BACKUP_PATH = 'test/fixtures/spec-fields-only.json';
 /** Lists visible text that leaves the window or is cut off, outside horizontal scrollers. */
 function listOverflowingTexts() {
   const isInScroller = (element) =>
-    element !== null &&
-    (getComputedStyle(element).overflowX === 'auto' || isInScroller(element.parentElement));
+    element.closest('[role="group"], [role="radiogroup"]')?.scrollWidth > innerWidth;
   return [...document.querySelectorAll('[dir="auto"]')]
     .filter((element) => element.checkVisibility() && !isInScroller(element))
     .filter((element) => {
       const { left, right } = element.getBoundingClientRect();
-      const isClipped = element.scrollWidth > element.clientWidth + 1 && element.clientWidth > 0;
+      const hasEllipsis = getComputedStyle(element).textOverflow === 'ellipsis';
+      const isClipped = !hasEllipsis && element.scrollWidth > element.clientWidth + 1;
       return left < -1 || right > innerWidth + 1 || isClipped;
     })
     .map((element) => element.textContent);

@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { artworkColors } from '../../theme/artworkColors';
 import { ContentColumn } from '../common/Layout';
-import { Hills } from './Landscape';
+
 import { Plant } from './Plant';
 
 const PLANTS = [
@@ -28,7 +28,7 @@ export function GardenScene({ plantSize }: { plantSize: number }) {
   return (
     <View aria-hidden>
       <View style={styles.meadow}>
-        <Svg width="100%" height="100%" viewBox="0 0 390 110" preserveAspectRatio="none">
+        <Svg width="100%" height="100%" viewBox="0 0 390 72" preserveAspectRatio="none">
           <Path
             d="M0 26 C70 -6 150 0 230 12 C290 20 340 20 390 0 V110 H0Z"
             fill={artworkColors.farHill}
@@ -44,18 +44,17 @@ export function GardenScene({ plantSize }: { plantSize: number }) {
           <Plant key={stage} stage={stage} size={plantSize * scale} />
         ))}
       </ContentColumn>
-      <Hills />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  meadow: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 110 },
+  meadow: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 72 },
   plants: {
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-evenly',
-    marginBottom: -10,
+
     paddingHorizontal: 0,
   },
 });

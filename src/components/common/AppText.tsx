@@ -2,7 +2,7 @@ import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
 import { fontScaleLimits, typography, type TextVariant } from '../../theme/typography';
-import { useTheme } from '../../theme/useTheme';
+import { useScreenSize, useTheme } from '../../theme/useTheme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -21,13 +21,16 @@ export function AppText({
   ...textProps
 }: Props) {
   const { colors } = useTheme();
-  const isLarge = typography[variant].fontSize >= typography.heading.fontSize;
+  const { isNarrow } = useScreenSize();
+  // On a narrow screen the full card title size would break long words in the middle.
+  const textStyle = typography[isNarrow && variant === 'cardTitle' ? 'bodyStrong' : variant];
+  const isLarge = textStyle.fontSize >= typography.heading.fontSize;
   const scaleLimit = isLarge ? fontScaleLimits.large : fontScaleLimits.body;
   return (
     <Text
       maxFontSizeMultiplier={isFixedSize ? fontScaleLimits.fixed : scaleLimit}
       style={[
-        typography[variant],
+        textStyle,
         { color: colors[color], flexShrink: 1, maxWidth: '100%' },
         isCentered && { textAlign: 'center' },
         style,

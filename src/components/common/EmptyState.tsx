@@ -49,6 +49,6 @@ export function EmptyState({ title, message, emoji, stage = 'seed', isCompact, a
 const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   spacious: { paddingTop: spacing.xxxl + spacing.lg },
-  title: { marginTop: spacing.sm },
+  title: { maxWidth: 270, marginTop: spacing.sm },
   action: { width: '100%', maxWidth: 320, marginTop: spacing.md },
 });

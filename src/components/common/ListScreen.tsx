@@ -30,7 +30,7 @@ export function ListScreen<Item>({
   return (
     <ScreenFrame
       {...frameProps}
-      renderContent={({ scrollingHeader, contentStyle }) => (
+      renderContent={({ scrollHeader, contentStyle }) => (
         <FlashList
           data={items}
           keyExtractor={getKey}
@@ -40,7 +40,7 @@ export function ListScreen<Item>({
           contentContainerStyle={contentStyle}
           ListHeaderComponent={
             <>
-              {scrollingHeader}
+              {scrollHeader}
               <ListBlock>{before}</ListBlock>
             </>
           }

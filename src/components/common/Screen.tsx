@@ -12,9 +12,9 @@ export function Screen({ children, ...frameProps }: Props) {
   return (
     <ScreenFrame
       {...frameProps}
-      renderContent={({ scrollingHeader, contentStyle }) => (
+      renderContent={({ scrollHeader, contentStyle }) => (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
-          {scrollingHeader}
+          {scrollHeader}
           <ContentColumn>{children}</ContentColumn>
         </ScrollView>
       )}

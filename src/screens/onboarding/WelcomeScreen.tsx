@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GardenScene, Moon } from '../../components/artwork/GardenScene';
-import { Stars } from '../../components/artwork/Landscape';
+import { Horizon, Stars } from '../../components/artwork/Landscape';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { ItemSummary } from '../../components/common/ItemSummary';
@@ -11,6 +11,7 @@ import { Column, ContentColumn, Row } from '../../components/common/Layout';
 import { Screen } from '../../components/common/Screen';
 import { EmojiTile } from '../../components/common/Tile';
 import { useI18n } from '../../hooks/useI18n';
+import { artworkColors } from '../../theme/artworkColors';
 import { spacing } from '../../theme/spacing';
 import { HeaderGradientContext, useScreenSize, useTheme } from '../../theme/useTheme';
 import { useImport } from '../settings/useImport';
@@ -28,23 +29,26 @@ function WelcomeHeader() {
   const { isShort } = useScreenSize();
   const paddingTop = useSafeAreaInsets().top + spacing.xxl;
   return (
-    <LinearGradient colors={gradients.night} style={{ paddingTop }}>
-      <Stars />
-      <ContentColumn>
-        <Row style={styles.brandRow}>
-          <Column isFlexible style={!isShort && styles.spaciousBrand}>
-            <AppText role="heading" variant="brand" color="onSky">
-              {t('common.appName')}
-            </AppText>
-            <AppText variant={isShort ? 'cardTitle' : 'heading'} color="onSkyAccent">
-              {t('welcome.tagline')}
-            </AppText>
-          </Column>
-          <Moon />
-        </Row>
-      </ContentColumn>
-      <GardenScene plantSize={isShort ? 96 : 160} />
-    </LinearGradient>
+    <>
+      <LinearGradient colors={gradients.night} style={{ paddingTop }}>
+        <Stars />
+        <ContentColumn>
+          <Row style={styles.brandRow}>
+            <Column isFlexible style={!isShort && styles.spaciousBrand}>
+              <AppText role="heading" variant="brand" color="onSky">
+                {t('common.appName')}
+              </AppText>
+              <AppText variant={isShort ? 'cardTitle' : 'heading'} color="onSkyAccent">
+                {t('welcome.tagline')}
+              </AppText>
+            </Column>
+            <Moon />
+          </Row>
+        </ContentColumn>
+        <GardenScene plantSize={isShort ? 96 : 160} />
+      </LinearGradient>
+      <Horizon color={artworkColors.nearHill} />
+    </>
   );
 }
 

@@ -31,7 +31,7 @@ function BadgeCard({ mission }: { mission: Mission }) {
       onPress={() => navigation.navigate('MasteredMission', { missionId: mission.id })}
     >
       <FlowerBadge mission={mission} size={isNarrow ? 100 : 128} />
-      <Column>
+      <Column style={styles.texts}>
         <AppText variant="cardTitle" isCentered isFixedSize>
           {mission.title}
         </AppText>
@@ -80,4 +80,7 @@ export function GalleryScreen() {
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, alignItems: 'center' } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, alignItems: 'center' },
+  texts: { alignSelf: 'stretch' },
+});

@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { SeedIcon } from '../../components/artwork/SeedIcon';
 import { AppText } from '../../components/common/AppText';
 import { Badge } from '../../components/common/Badge';
@@ -7,7 +5,7 @@ import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Icon } from '../../components/common/Icon';
 import { ItemSummary } from '../../components/common/ItemSummary';
-import { Row } from '../../components/common/Layout';
+import { Column, Row } from '../../components/common/Layout';
 import { ProgressBar } from '../../components/common/ProgressBar';
 import { EmojiTile } from '../../components/common/Tile';
 import { Touchable } from '../../components/common/Touchable';
@@ -16,7 +14,8 @@ import type { Child, Reward } from '../../domain/schemas';
 import { useActions, useServices } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useI18n } from '../../hooks/useI18n';
-import { sizes, spacing } from '../../theme/spacing';
+import { radius, sizes, spacing } from '../../theme/spacing';
+import { createThemedStyles } from '../../theme/useTheme';
 import { useAppNavigation } from '../shared/useAppNavigation';
 import { useConfirmation } from '../shared/useConfirmation';
 
@@ -63,24 +62,23 @@ function RedeemButton({ reward, child, balance }: Props) {
 
 function GoalToggle({ reward, child }: Omit<Props, 'balance'>) {
   const { t, formatPossessive } = useI18n();
+  const styles = useStyles();
   const { setTargetReward } = useActions();
   const isGoal = child.targetRewardId === reward.id;
   const color = isGoal ? 'seedText' : 'textSecondary';
-  const text = isGoal ? t('goal.current', { owner: formatPossessive(child.name) }) : t('goal.set');
+
   return (
     <Touchable
       role="checkbox"
-      label={`${text}, ${reward.title}`}
+      label={t('goal.toggle', { owner: formatPossessive(child.name), title: reward.title })}
       aria-checked={isGoal}
-      style={styles.goalToggle}
+      style={[styles.goalToggle, isGoal && styles.activeGoalToggle]}
       onPress={() => setTargetReward(child.id, isGoal ? null : reward.id)}
     >
-      <Row gap="xs">
-        <Icon name={isGoal ? 'flag' : 'flag-outline'} size={18} color={color} />
-        <AppText variant="captionStrong" color={color}>
-          {text}
-        </AppText>
-      </Row>
+      <Icon name={isGoal ? 'flag' : 'flag-outline'} size={18} color={color} />
+      <AppText variant="smallStrong" color={color} isFixedSize>
+        {t('goal.set')}
+      </AppText>
     </Touchable>
   );
 }
@@ -111,19 +109,28 @@ export function RewardCard({ reward, child, balance }: Omit<Props, 'child'> & { 
           {missingCount > 0 && <ProgressBar fraction={balance / reward.cost} />}
         </ItemSummary>
       </Touchable>
-      {child && <RedeemButton reward={reward} child={child} balance={balance} />}
-      {child && (missingCount > 0 || child.targetRewardId === reward.id) && (
-        <GoalToggle reward={reward} child={child} />
+      {child && (
+        <Row gap="sm">
+          <Column isFlexible>
+            <RedeemButton reward={reward} child={child} balance={balance} />
+          </Column>
+          <GoalToggle reward={reward} child={child} />
+        </Row>
       )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   goalToggle: {
+    minWidth: sizes.button,
     minHeight: sizes.touchTarget,
-    marginVertical: -spacing.md,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    borderRadius: radius.tile,
   },
-});
+  activeGoalToggle: { borderColor: colors.seedText, backgroundColor: colors.seedTint },
+}));

@@ -10,7 +10,7 @@ import { getBalance } from '../../domain/seeds';
 import { useFamilyData, useSelectedChild } from '../../hooks/selectors';
 import { useI18n } from '../../hooks/useI18n';
 import { radius, sizes, spacing } from '../../theme/spacing';
-import { createThemedStyles } from '../../theme/useTheme';
+import { createThemedStyles, useScreenSize } from '../../theme/useTheme';
 import { ChildSwitcher } from '../shared/ChildSwitcher';
 import { HeaderButton } from '../shared/HeaderButtons';
 import { useAppNavigation } from '../shared/useAppNavigation';
@@ -38,6 +38,7 @@ function BalancePill({ balance }: { balance: number }) {
 
 export function RewardsScreen() {
   const { t } = useI18n();
+  const { isNarrow } = useScreenSize();
   const navigation = useAppNavigation();
   const data = useFamilyData();
   const child = useSelectedChild();
@@ -54,8 +55,13 @@ export function RewardsScreen() {
       header={
         <ScreenHeader
           title={t('tabs.Rewards')}
-          trailing={<HeaderButton icon="add" {...addAction} />}
-          accessory={child && <BalancePill balance={balance} />}
+          subtitle={child && isNarrow ? t('common.seeds', { count: balance }) : undefined}
+          trailing={
+            <>
+              {child && !isNarrow && <BalancePill balance={balance} />}
+              <HeaderButton icon="add" {...addAction} />
+            </>
+          }
         >
           <ChildSwitcher />
         </ScreenHeader>

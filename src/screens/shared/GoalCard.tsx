@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 import { SeedIcon } from '../../components/artwork/SeedIcon';
-import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { ItemSummary } from '../../components/common/ItemSummary';
 import { Row } from '../../components/common/Layout';
@@ -39,23 +38,14 @@ export function GoalCard({ reward, balance }: { reward: Reward; balance: number 
   const missingCount = countMissingSeeds(reward, balance);
   const savedCount = reward.cost - missingCount;
   const progressText = t('goal.progress', { saved: savedCount, cost: reward.cost });
+  const statusText =
+    missingCount === 0 ? t('goal.reached') : t('reward.missing', { count: missingCount });
   return (
     <Card>
       <ItemSummary
         leading={<EmojiTile emoji={getRewardIcon(reward)} tint="seedTint" />}
         title={reward.title}
-        caption={
-          missingCount === 0 ? t('goal.reached') : t('reward.missing', { count: missingCount })
-        }
-        accessory={
-          <AppText
-            variant="captionStrong"
-            color="seedText"
-            aria-label={`${t('goal.label')}, ${progressText}`}
-          >
-            {progressText}
-          </AppText>
-        }
+        caption={`${progressText} · ${statusText}`}
       />
       {reward.cost <= MAX_COUNTABLE_COST ? (
         <SeedTally savedCount={savedCount} cost={reward.cost} />

@@ -117,7 +117,7 @@ export function ReorderScreen({ items, saveOrder, after, ...frameProps }: Props)
   return (
     <ScreenFrame
       {...frameProps}
-      renderContent={({ scrollingHeader, contentStyle }) => (
+      renderContent={({ scrollHeader, contentStyle }) => (
         <ReorderableList
           data={displayedItems}
           keyExtractor={(item) => item.id}
@@ -129,7 +129,7 @@ export function ReorderScreen({ items, saveOrder, after, ...frameProps }: Props)
           cellAnimations={CELL_ANIMATIONS}
           shouldUpdateActiveItem
           contentContainerStyle={contentStyle}
-          ListHeaderComponent={scrollingHeader}
+          ListHeaderComponent={scrollHeader}
           ListFooterComponent={<ListBlock>{after}</ListBlock>}
         />
       )}
