@@ -62,6 +62,7 @@ const config: ExpoConfig = {
     // Listed first: mods run in reverse order, so this one follows expo-notifications.
     './plugins/withoutPushEntitlement.js',
     './plugins/withAsyncStorageSize.js',
+    './plugins/withIosSourceMap.js',
     ['expo-notifications', { icon: `${IMAGES}/notification-icon.png`, color: '#F5A623' }],
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     ['expo-local-authentication', { faceIDPermission: FACE_ID_TEXT.en }],

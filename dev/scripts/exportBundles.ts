@@ -13,6 +13,8 @@ async function exportBundles(): Promise<void> {
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   const exporter = spawnExpo([
     'export',
+    // As in a release build, debug information goes to the source map instead of the bundle.
+    '--source-maps',
     ...platformArguments,
     ...(hasHermesCompiler ? [] : ['--no-bytecode']),
   ]);

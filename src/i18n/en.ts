@@ -316,7 +316,7 @@ export const en = {
   backup: {
     export: 'Export data',
     lastExport: 'Last export: %{date}',
-    exportHint: 'An export is your only copy. Time for a fresh one?',
+    exportHint: 'An export is your only copy. Time to make one?',
     import: 'Import data',
     preparing: 'Preparing the file…',
     reading: 'Reading…',

@@ -5,6 +5,9 @@ import { ReadError } from './readError';
 
 export const APP_ID = 'routine-missions';
 
+// The only regular expression in a record's schema is the range of years.
+const DATE_FORMATS = ['date', 'datetime', 'regex'];
+
 const headerSchema = z.looseObject({ app: z.literal(APP_ID) });
 
 export function parseJson(text: string): unknown {
@@ -17,14 +20,14 @@ export function parseJson(text: string): unknown {
 
 export function createSchemaError(error: z.ZodError, path: PropertyKey[]): ReadError {
   const issue = error.issues[0];
-  const isDateIssue = issue?.code === 'invalid_format' && issue.format.startsWith('date');
+  const isDateIssue = issue?.code === 'invalid_format' && DATE_FORMATS.includes(issue.format);
   return new ReadError(
     isDateIssue ? 'invalidDate' : 'invalidRecord',
     `${z.core.toDotPath([...path, ...(issue?.path ?? [])])}: ${issue?.message}`,
   );
 }
 
-export function validateValue<Value>(schema: z.ZodType<Value>, value: unknown): Value {
+function validateValue<Value>(schema: z.ZodType<Value>, value: unknown): Value {
   const result = schema.safeParse(value);
   if (!result.success) throw createSchemaError(result.error, []);
   return result.data;

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-export type Unsubscribe = () => void;
+type Unsubscribe = () => void;
 
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
@@ -63,7 +63,7 @@ export interface BackupFileService {
   pickFile(): Promise<PickedFile | null>;
 }
 
-export type AuthenticationOutcome = 'granted' | 'denied' | 'unavailable';
+type AuthenticationOutcome = 'granted' | 'denied' | 'unavailable';
 
 export interface ParentAuthenticator {
   /** Never rejects. `unavailable` means that the phone cannot verify its owner. */

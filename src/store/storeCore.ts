@@ -53,7 +53,7 @@ export function createStoreCore(services: StoreServices) {
     } catch {
       return false;
     }
-    store.setState({ data, isFirstLaunch: false, loadError: null });
+    store.setState({ data, isFirstLaunch: false, loadError: null, actionError: null });
     return true;
   }
 

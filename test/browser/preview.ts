@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 
-export const EVENING = new Date('2027-01-11T18:45:00+01:00');
+const EVENING = new Date('2027-01-11T18:45:00+01:00');
 
 /** The browser keeps covered screens in the DOM, so every query is limited to visible elements. */
-export function createUser(page) {
+function createUser(page) {
   const find = (role, name) =>
     page.getByRole(role, { name, exact: typeof name === 'string' }).filter({ visible: true });
   return {

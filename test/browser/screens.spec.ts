@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test as base } from '@playwright/test';
 
 import { createTranslator } from '../../src/i18n/translator';
@@ -13,6 +13,7 @@ function listOverflowingTexts() {
     element.closest('[role="group"], [role="radiogroup"]')?.scrollWidth > innerWidth;
   return [...document.querySelectorAll('[dir="auto"]')]
     .filter((element) => element.checkVisibility() && !isInScroller(element))
+    .filter((element) => !element.closest('[aria-hidden="true"]'))
     .filter((element) => {
       const { left, right } = element.getBoundingClientRect();
       const hasEllipsis = getComputedStyle(element).textOverflow === 'ellipsis';
@@ -86,8 +87,6 @@ test('first launch screens', async ({ tour }) => {
   await tap('daysOff.title');
   await capture('days-off-empty');
   await tap('common.back');
-  await tap('settings.manageChildren');
-  await tap('common.back');
   await tab('Today');
   await tap('mission.add');
   await capture('mission-editor-new');
@@ -126,6 +125,23 @@ test('review screens', async ({ tour }) => {
   await tap('common.done');
   await selectChild(2);
   await capture('today-yesterday-prompt');
+});
+
+test('nothing-due screens', async ({ tour }) => {
+  const { t, tap, type, find, capture } = await tour('', 'empty');
+  await tap('welcome.addChild');
+  await type(t('child.name'), 'Léa');
+  await tap('common.save');
+  await tap('mission.add');
+  await type(t('common.title'), 'Piano');
+  await find('checkbox').first().click();
+  await tap('common.save');
+  await capture('today-nothing-due');
+  await tap('today.earlierReview');
+  await capture('review-nothing-due');
+  await tap('common.close');
+  await tap('childView.enter');
+  await capture('child-today-nothing-due');
 });
 
 test('mission screens', async ({ tour }) => {

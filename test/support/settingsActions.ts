@@ -2,8 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openTab, press, runInApp } from './renderApp';
 
+// Testing Library does not know Android's native switch, so its role query and matcher miss it.
 export function getReminderSwitch() {
-  return screen.getByRole('switch', { name: 'Remind me' });
+  return screen.getByLabelText('Remind me');
+}
+
+export function isReminderOn() {
+  const { on, value } = getReminderSwitch().props;
+  return on ?? value;
 }
 
 export async function setReminderEnabled(isEnabled) {

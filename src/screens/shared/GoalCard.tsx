@@ -21,7 +21,7 @@ function SeedTally({ savedCount, cost }: { savedCount: number; cost: number }) {
     (_, index) => index * SEEDS_PER_GROUP,
   );
   return (
-    <Row isWrapping style={styles.tally}>
+    <Row testID="seed-tally" isWrapping style={styles.tally}>
       {groupStarts.map((start) => (
         <Row key={start} style={styles.group}>
           {Array.from({ length: Math.min(SEEDS_PER_GROUP, cost - start) }, (_, offset) => (

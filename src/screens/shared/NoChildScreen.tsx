@@ -9,7 +9,7 @@ import { LeaveChildViewButton } from '../childView/LeaveChildViewButton';
 import { LoadErrorBanner } from '../errors/LoadErrorBanner';
 import { useAppNavigation } from './useAppNavigation';
 
-export function NoChildState() {
+function NoChildState() {
   const { t } = useI18n();
   const navigation = useAppNavigation();
   const isChildView = useIsChildView();

@@ -1,0 +1,65 @@
+import { generateFamily } from '../../dev/samples/generatedFamily';
+import { getBalance } from '../../src/domain/seeds';
+import { createSimulation } from '../support/commands';
+import { createFamily, TODAY } from '../support/families';
+
+const YEAR_FAMILY = generateFamily({
+  seed: 3,
+  today: TODAY,
+  childCount: 3,
+  missionsPerChild: 6,
+  dayCount: 365,
+});
+
+test('two redeem calls before a render spend the seeds once', async () => {
+  const { builder, child } = createFamily({ streak: 5 });
+  const reward = builder.addReward('Cake', 5);
+  const { store, getData } = await createSimulation(builder.build());
+  await Promise.all([
+    store.actions.redeemReward(child.id, reward.id),
+    store.actions.redeemReward(child.id, reward.id),
+  ]);
+  expect(getData().redemptions).toHaveLength(1);
+  expect(getBalance(getData(), child.id)).toBe(0);
+});
+
+test('eligibility is checked again when the validation reaches the queue', async () => {
+  const { builder, child, mission } = createFamily({ streak: 13 });
+  builder.addCheck(mission, TODAY);
+  const { store } = await createSimulation(builder.build());
+  void store.actions.finishReview({
+    childId: child.id,
+    date: TODAY,
+    openedOn: TODAY,
+    doneMissionIds: [],
+  });
+  expect(await store.actions.masterMission(mission.id)).toBe(false);
+});
+
+test('18 missions for 365 days are restored although reads over 2 MB are rejected', async () => {
+  expect(JSON.stringify(YEAR_FAMILY).length).toBeGreaterThan(2 * 1024 * 1024);
+  expect((await createSimulation(YEAR_FAMILY)).getData()).toEqual(YEAR_FAMILY);
+});
+
+test('undoing the oldest redemption rewrites one page', async () => {
+  const { store, services } = await createSimulation(YEAR_FAMILY);
+  await store.actions.undoRedemption(YEAR_FAMILY.redemptions[0].id);
+  expect(services.storage.listWrites().filter(({ key }) => key.includes(':page:'))).toHaveLength(1);
+});
+
+test('a launch with the reminder off writes nothing', async () => {
+  expect((await createSimulation(YEAR_FAMILY)).services.storage.listWrites()).toEqual([]);
+});
+
+test('data that the next launch would refuse is never written', async () => {
+  const { store, services } = await createSimulation();
+  await store.actions.addChild({ name: '', avatar: '🦊', color: '#B0353A' });
+  const [, documentText] = await services.storage.findEntry(':document:');
+  expect(JSON.parse(documentText).children).toHaveLength(2);
+});
+
+test('the smallest document is too long for the inline manifest of iOS', async () => {
+  const { store, services } = await createSimulation(null);
+  await store.actions.addReward({ title: 'Cake', icon: '🎂', cost: 5 });
+  expect(services.storage.listWrites()[0].byteCount).toBeGreaterThan(1024);
+});
