@@ -14,6 +14,7 @@ import { DialogProvider } from './src/screens/shared/DialogProvider';
 import type { Services } from './src/services/types';
 import { createAppStore } from './src/store/createAppStore';
 import { FONT_ASSETS } from './src/theme/fonts';
+import { ThemeProvider } from './src/theme/ThemeProvider';
 
 /** Keeps the splash screen up until the data and the fonts have loaded. */
 function LoadGate() {
@@ -46,7 +47,9 @@ export function App({ services }: { services: Services }) {
         <SafeAreaProvider>
           {/* Every screen starts with a dark sky, in both colour schemes. */}
           <StatusBar style="light" />
-          <LoadGate />
+          <ThemeProvider>
+            <LoadGate />
+          </ThemeProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </AppContext>

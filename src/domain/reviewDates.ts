@@ -1,6 +1,13 @@
 import { getMissionChecks } from './checkIndex';
 import { listChildren } from './children';
-import { listDatesEndingOn, shiftDate, toDayNumber, toLocalDate, type LocalDate } from './dates';
+import {
+  countDaysBetween,
+  listDatesEndingOn,
+  shiftDate,
+  toDayNumber,
+  toLocalDate,
+  type LocalDate,
+} from './dates';
 import { listMissions } from './missions';
 import { getDayState, isDueState } from './schedule';
 import type { Child, FamilyData, Mission } from './schemas';
@@ -17,7 +24,7 @@ export function listReviewDates(today: LocalDate): LocalDate[] {
 }
 
 export function isInReviewWindow(date: LocalDate, today: LocalDate): boolean {
-  return date <= today && date >= getReviewWindowStart(today);
+  return date <= today && countDaysBetween(date, today) < REVIEW_WINDOW_DAYS;
 }
 
 export function listDueMissions(data: FamilyData, childId: string, date: LocalDate): Mission[] {

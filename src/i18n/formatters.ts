@@ -11,6 +11,7 @@ import {
   shiftDate,
   type LocalDate,
 } from '../domain/dates';
+import { memoizeByValue } from '../domain/memoize';
 import type { LocaleSettings } from '../services/types';
 import { createTranslator } from './translator';
 
@@ -52,13 +53,22 @@ export function createFormatters(settings: LocaleSettings) {
     !isFrench && settings.regionCode === 'US' ? MONTH_FIRST_PATTERNS : DAY_FIRST_PATTERNS;
   const orderedWeekdays = listWeekdaysFrom(settings.firstWeekday);
 
-  function formatDate(date: LocalDate, style: DateStyle): string {
+  function computeDateText(date: LocalDate, style: DateStyle): string {
     // French writes the first of the month as an ordinal: "1er mars".
     const pattern =
       isFrench && date.endsWith('-01') && style !== 'dayOfMonth'
         ? patterns[style].replace('d', 'do')
         : patterns[style];
     return format(parseLocalDate(date), pattern, { locale: isFrench ? fr : enUS });
+  }
+
+  // Every card on Progress labels the same 14 dates.
+  const getDateFormatter = memoizeByValue((style: DateStyle) =>
+    memoizeByValue((date: LocalDate) => computeDateText(date, style)),
+  );
+
+  function formatDate(date: LocalDate, style: DateStyle): string {
+    return getDateFormatter(style)(date);
   }
 
   /** Leaves out the year when it is the current one. */

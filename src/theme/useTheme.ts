@@ -1,23 +1,15 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import {
-  darkColors,
-  darkGradients,
-  lightColors,
-  lightGradients,
-  type Colors,
-  type Gradient,
-} from './colors';
-
-const lightTheme = { isDark: false, colors: lightColors, gradients: lightGradients };
-const darkTheme = { isDark: true, colors: darkColors, gradients: darkGradients };
-
-const NARROW_WIDTH = 350;
-const SHORT_HEIGHT = 700;
+import { darkColors, lightColors, type Colors, type Gradient } from './colors';
+import { ScreenSizeContext, ThemeContext } from './ThemeProvider';
 
 export function useTheme() {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useContext(ThemeContext);
+}
+
+export function useScreenSize() {
+  return useContext(ScreenSizeContext);
 }
 
 /** Builds the style sheet once per colour scheme, and returns the hook that selects one. */
@@ -37,10 +29,4 @@ export const HeaderGradientContext = createContext<Gradient | null>(null);
 export function useHeaderGradient(): Gradient {
   const { gradients } = useTheme();
   return useContext(HeaderGradientContext) ?? gradients.header;
-}
-
-/** Large text takes up room just as a small screen does, so both set these flags. */
-export function useScreenSize() {
-  const { width, height, fontScale } = useWindowDimensions();
-  return { isNarrow: width / fontScale < NARROW_WIDTH, isShort: height / fontScale < SHORT_HEIGHT };
 }

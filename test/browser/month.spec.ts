@@ -9,7 +9,7 @@ const SICK_DAYS = [18, 19, 20, 21, 22, 23, 24];
 test('a month with three children ends with the totals that its events add up to', async ({
   page,
 }) => {
-  const { press, pressFirst, type, toggle, choose, openTab, find, findText, chooseFile } =
+  const { press, confirm, pressFirst, type, toggle, choose, openTab, find, findText, chooseFile } =
     await openPreview(page);
 
   async function resumeOnDay(dayOfJanuary) {
@@ -61,7 +61,7 @@ test('a month with three children ends with the totals that its events add up to
     await openTab('Progress');
     await expect(findText('24 days in a row').last()).toBeVisible();
     await press('Validate');
-    await press('Validate');
+    await confirm('Validate');
     await press('Keep this one going');
   });
 

@@ -10,6 +10,7 @@ function createUser(page) {
     find,
     findText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
     press: (name) => find('button', name).last().click(),
+    confirm: (name) => page.getByRole('dialog').getByRole('button', { name, exact: true }).click(),
     pressFirst: (name) => find('button', name).first().click(),
     openTab: (name) => find('tab', name).click(),
     choose: (name) => find('radio', name).click(),

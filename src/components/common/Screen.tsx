@@ -45,6 +45,7 @@ export function Screen({ children, ...frameProps }: Props) {
       renderContent={({ scrollHeader, contentStyle }) => (
         <ScrollView
           ref={scrollViewRef}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
         >
