@@ -62,6 +62,8 @@ async function inspectBackup(): Promise<void> {
 inspectBackup().catch((error: unknown) => {
   const t = createTranslator('en');
   const { code, message } = toReadError(error);
-  console.error(`${t('backup.unreadable')}. ${t(`readError.${code}`)} (${message})`);
+  console.error(
+    `${t('backup.unreadable')}. ${t(`readError.${code}`)} (${message.replace(/\s+/g, ' ')})`,
+  );
   process.exitCode = 1;
 });

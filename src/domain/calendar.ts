@@ -1,6 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
+import { getMissionChecks } from './checkIndex';
 import {
   DAYS_PER_WEEK,
   getTimestampDate,
@@ -74,11 +75,19 @@ export function getCalendarMonth(
   monthStart: LocalDate,
 ): CalendarDay[] {
   const isDayOff = getDayOffPredicate(child);
+  const dates = listMonthDates(monthStart);
+  const days = dates.map(toDayNumber);
+  // Skips the missions that ended in other months, which can be thousands after ten years.
+  const hasRecordInMonth = (mission: Mission) => {
+    const checksByDay = getMissionChecks(data, mission.id);
+    return days.some((day) => checksByDay.has(day));
+  };
   const timelines = data.missions
     .filter((mission) => mission.childId === child.id)
+    .filter((mission) => mission.status === 'active' || hasRecordInMonth(mission))
     .map((mission) => ({ mission, getState: createTimeline(data, mission).getState }));
 
-  return listMonthDates(monthStart).map((date) => {
+  return dates.map((date) => {
     const day = toDayNumber(date);
     const entries = timelines
       .map(({ mission, getState }) => ({ mission, state: getState(day) }))

@@ -5,6 +5,7 @@ import { costSchema, nameSchema, titleSchema, weekdaysSchema } from './inputs';
 export const SCHEMA_VERSION = 1;
 
 // Day numbers start in 1970, and a bounded range bounds every walk through the calendar.
+
 const SUPPORTED_YEARS = /^(19[7-9]|2[01]\d)\d/;
 
 const idSchema = z.string().min(1).max(100);
@@ -36,6 +37,10 @@ export const childSchema = z.object({
   absences: z.array(absenceSchema).optional(),
 });
 
+function hasAscendingEndDates(schedules: { endDate: string }[]): boolean {
+  return schedules.every(({ endDate }, index) => endDate > (schedules[index - 1]?.endDate ?? ''));
+}
+
 export const missionSchema = z.object({
   id: idSchema,
   childId: idSchema,
@@ -48,6 +53,7 @@ export const missionSchema = z.object({
   order: z.int(),
   previousSchedules: z
     .array(z.object({ endDate: localDateSchema, weekdays: weekdaysSchema }))
+    .refine(hasAscendingEndDates, 'previousSchedules is not ordered by endDate')
     .optional(),
 });
 

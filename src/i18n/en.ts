@@ -63,6 +63,7 @@ export const en = {
     title: 'Your saved data could not be opened',
     message: 'It is still on this phone, and Seedlet will not write over it.',
     newerVersion: 'It was saved by a newer version. Update Seedlet to open it.',
+    openSettings: 'Open Settings',
     stillFailing:
       'It still does not open. Restart your phone, or see “Recover earlier data” in Settings.',
   },

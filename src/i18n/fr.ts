@@ -67,6 +67,7 @@ export const fr: typeof en = {
     title: 'Vos données n’ont pas pu être ouvertes',
     message: 'Elles sont toujours sur ce téléphone, et Seedlet ne les écrasera pas.',
     newerVersion: 'Elles viennent d’une version plus récente. Mettez Seedlet à jour.',
+    openSettings: 'Ouvrir les réglages',
     stillFailing:
       'Elles ne s’ouvrent toujours pas. Redémarrez le téléphone, ou voyez « Récupérer d’anciennes données » dans Réglages.',
   },

@@ -3,7 +3,13 @@ import * as z from 'zod';
 import type { FamilyData } from '../domain/schemas';
 import type { IdGenerator, KeyValueStorage } from '../services/types';
 import { getJournalKey, getPageKey } from './storageKeys';
-import { createSnapshot, listPages, serializeDocument, type Snapshot } from './storedDocument';
+import {
+  createSnapshot,
+  listPages,
+  serializeDocument,
+  serializeValue,
+  type Snapshot,
+} from './storedDocument';
 
 const journalSchema = z.array(z.string());
 
@@ -40,7 +46,7 @@ export class DocumentWriter {
     try {
       await this.extendJournal([...addedPages, ...replacedPages].map((page) => page.id));
       for (const page of addedPages) {
-        await this.storage.setItem(getPageKey(page.id), JSON.stringify(page.records));
+        await this.storage.setItem(getPageKey(page.id), serializeValue(page.records));
       }
       this.isDocumentUncertain = true;
       await this.storage.setItem(this.documentKey, documentText);

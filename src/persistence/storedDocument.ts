@@ -11,6 +11,7 @@ import {
   settingsSchema,
   type CheckRecord,
   type FamilyData,
+  type Mission,
   type Redemption,
   type SeedEntry,
 } from '../domain/schemas';
@@ -24,6 +25,9 @@ import { getPageKey } from './storageKeys';
 // first. Trailing spaces keep the document a file, which is replaced atomically.
 const MIN_DOCUMENT_LENGTH = 1025;
 
+// Android writes a value over 2 MB and then cannot read it. A character takes up to 3 bytes.
+const MAX_VALUE_LENGTH = 690_000;
+
 function createHistorySchema<Item>(recordSchema: z.ZodType<Item>) {
   return z.object({
     pages: z.array(z.object({ id: z.string(), recordCount: z.int().min(1) })),
@@ -33,12 +37,14 @@ function createHistorySchema<Item>(recordSchema: z.ZodType<Item>) {
 
 const entitiesSchema = z.object({
   children: z.array(childSchema),
-  missions: z.array(missionSchema),
+
   rewards: z.array(rewardSchema),
   settings: settingsSchema,
 });
 
 const documentSchema = entitiesSchema.extend({
+  // Mastered and archived missions pile up over the years, so missions are paged too.
+  missions: createHistorySchema(missionSchema),
   checks: createHistorySchema(checkRecordSchema),
   seeds: createHistorySchema(seedEntrySchema),
   redemptions: createHistorySchema(redemptionSchema),
@@ -49,6 +55,7 @@ type StoredHistory<Item> = z.output<ReturnType<typeof createHistorySchema<Item>>
 /** A version of the data together with its layout in storage. */
 export interface Snapshot {
   data: FamilyData;
+  missions: PagedRecords<Mission>;
   checks: PagedRecords<CheckRecord>;
   seeds: PagedRecords<SeedEntry>;
   redemptions: PagedRecords<Redemption>;
@@ -61,6 +68,7 @@ export function createSnapshot(
 ): Snapshot {
   return {
     data,
+    missions: paginateRecords(data.missions, previous?.missions.pages ?? [], createId),
     checks: paginateRecords(data.checks, previous?.checks.pages ?? [], createId),
     seeds: paginateRecords(data.seeds, previous?.seeds.pages ?? [], createId),
     redemptions: paginateRecords(data.redemptions, previous?.redemptions.pages ?? [], createId),
@@ -69,19 +77,29 @@ export function createSnapshot(
 
 export function listPages(snapshot: Snapshot | null): Page<unknown>[] {
   if (!snapshot) return [];
-  return [...snapshot.checks.pages, ...snapshot.seeds.pages, ...snapshot.redemptions.pages];
+  const { missions, checks, seeds, redemptions } = snapshot;
+  return [...missions.pages, ...checks.pages, ...seeds.pages, ...redemptions.pages];
 }
 
 function toStoredHistory<Item>({ pages, tail }: PagedRecords<Item>) {
   return { pages: pages.map(({ id, records }) => ({ id, recordCount: records.length })), tail };
 }
 
-/** Throws on invalid entities: a document that the next launch refuses must never be written. */
+export function serializeValue(value: unknown): string {
+  const text = JSON.stringify(value);
+  if (text.length > MAX_VALUE_LENGTH) {
+    throw new RangeError(`value length ${text.length} exceeds ${MAX_VALUE_LENGTH}`);
+  }
+  return text;
+}
+
+/** Throws instead of returning a document that the next launch could not read. */
 export function serializeDocument(snapshot: Snapshot): string {
-  return JSON.stringify({
+  return serializeValue({
     app: APP_ID,
     schemaVersion: SCHEMA_VERSION,
     ...entitiesSchema.parse(snapshot.data),
+    missions: documentSchema.shape.missions.parse(toStoredHistory(snapshot.missions)),
     checks: toStoredHistory(snapshot.checks),
     seeds: toStoredHistory(snapshot.seeds),
     redemptions: toStoredHistory(snapshot.redemptions),
@@ -118,17 +136,18 @@ export async function readSnapshot(
   if (text === null) throw new ReadError('readFailed', `${documentKey} has no value`);
 
   const document = parseVersionedText(text, documentSchema);
+  const missions = await readHistory(storage, document.missions);
   const checks = await readHistory(storage, document.checks);
   const seeds = await readHistory(storage, document.seeds);
   const redemptions = await readHistory(storage, document.redemptions);
   const data: FamilyData = {
     children: document.children,
-    missions: document.missions,
+    missions: joinRecords(missions),
     checks: joinRecords(checks),
     seeds: joinRecords(seeds),
     rewards: document.rewards,
     redemptions: joinRecords(redemptions),
     settings: document.settings,
   };
-  return { data, checks, seeds, redemptions };
+  return { data, missions, checks, seeds, redemptions };
 }

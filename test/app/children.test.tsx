@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { readStoredData } from '../fakes/storeServices';
 import { createData, createSiblings, YESTERDAY } from '../support/families';
@@ -60,6 +61,13 @@ test.each([
   await enterText('First name', name);
   await press('Save');
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+});
+
+test('a field error is announced to screen readers', async () => {
+  await openNewChildEditor();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await press('Save');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a first name.');
 });
 
 test('a name of 20 emoji is accepted whole', async () => {

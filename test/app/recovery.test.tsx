@@ -95,6 +95,16 @@ test('new data is not lost when the key listing fails at launch', async () => {
   expect(screen.getByRole('radio', { name: 'Noah' })).toBeChecked();
 });
 
+test('Today points to earlier data when the new data has no child', async () => {
+  const services = await launchDamaged((storage) => storage.failReads());
+  await openTab('Settings');
+  await enterText('Time', '20:00');
+  services.storage.clearFaults();
+  await restartApp(services);
+  await press('Open Settings');
+  expect(getButton(/^Recover earlier data/)).toBeOnTheScreen();
+});
+
 test('earlier data that reads again is recovered through the import confirmation', async () => {
   const services = await launchDamaged((storage) => storage.failReads());
   await addChild();

@@ -45,7 +45,7 @@ test('the daily loop works from an empty start and survives a reload', async ({ 
   await press('Finish review');
   await press('Done');
   await page.reload();
-  await expect(find('img', '1 seed')).toBeVisible();
+  await expect(find('group', '1 seed')).toBeVisible();
 });
 
 test('the app makes no request outside its own origin', async ({ page, baseURL }) => {
@@ -68,7 +68,7 @@ test('dragging a mission reorders it for good', async ({ page }) => {
 
 test('an exported file restores the family on an empty preview', async ({ page }) => {
   const user = await openPreview(page, 'scenario=family');
-  const balanceLabel = await user.find('img', /seeds$/).getAttribute('aria-label');
+  const balanceLabel = await user.find('group', /seeds$/).getAttribute('aria-label');
   await user.openTab('Settings');
   const downloading = page.waitForEvent('download');
   await user.press('Export data');
@@ -82,7 +82,7 @@ test('an exported file restores the family on an empty preview', async ({ page }
   await page.goto('/?scenario=empty');
   await user.chooseFile('Restore a backup', file);
   await user.press('Restore');
-  await expect(user.find('img', balanceLabel)).toBeVisible();
+  await expect(user.find('group', balanceLabel)).toBeVisible();
 });
 
 test('the reminder appears at 19:30 and opens Review', async ({ page }) => {

@@ -91,6 +91,6 @@ test('a month with three children ends with the totals that its events add up to
 
   for (const [name, balance] of Object.entries({ Léa: 31, Noah: 14, Inès: 30 })) {
     await choose(name);
-    await expect(find('img', `${balance} seeds`)).toBeVisible();
+    await expect(find('group', `${balance} seeds`)).toBeVisible();
   }
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findIntegrityError } from '../../src/domain/integrity';
 import { readExportFile } from '../../src/persistence/exportFile';

@@ -1,5 +1,6 @@
 import { generateFamily } from '../../dev/samples/generatedFamily';
 import { getBalance } from '../../src/domain/seeds';
+import { serializeExportFile } from '../../src/persistence/exportFile';
 import { createSimulation } from '../support/commands';
 import { createFamily, TODAY } from '../support/families';
 
@@ -40,6 +41,34 @@ test('18 missions for 365 days are restored although reads over 2 MB are rejecte
   expect(JSON.stringify(YEAR_FAMILY).length).toBeGreaterThan(2 * 1024 * 1024);
   expect((await createSimulation(YEAR_FAMILY)).getData()).toEqual(YEAR_FAMILY);
 });
+
+test('8,000 mastered missions are restored although reads over 2 MB are rejected', async () => {
+  const { builder, child } = createFamily();
+  for (let count = 0; count < 8000; count += 1)
+    builder.addMission(child, 'Brush teeth twice', { status: 'mastered' });
+  expect((await createSimulation(builder.build())).getData().missions).toHaveLength(8001);
+});
+
+test.each([
+  ['a document', (builder) => Array.from({ length: 25_000 }, () => builder.addReward('Cake', 5))],
+  ['a page', (builder, mission) => (mission.createdAt = `2026-01-01T00:00:00.${'0'.repeat(3e6)}Z`)],
+])(
+  'an import that needs %s too large for Android changes nothing',
+  async (_description, enlargeData) => {
+    const { builder, child, mission } = createFamily();
+    for (let count = 0; count < 250; count += 1) builder.addMission(child, 'Read');
+    enlargeData(builder, mission);
+    const simulation = await createSimulation();
+    const expectedData = simulation.getData();
+    simulation.services.backupFiles.selectContent(
+      serializeExportFile(builder.build(), `${TODAY}T12:00:00Z`, 'en'),
+    );
+    await simulation.store.actions.pickImportFile();
+    await simulation.store.actions.confirmImport();
+    await simulation.restart();
+    expect(simulation.getData()).toEqual(expectedData);
+  },
+);
 
 test('undoing the oldest redemption rewrites one page', async () => {
   const { store, services } = await createSimulation(YEAR_FAMILY);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { generateFamily } from '../../dev/samples/generatedFamily';
 import { createRandom } from '../../dev/samples/random';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { listDatesEndingOn, shiftDate } from '../../src/domain/dates';
 import { getDayState } from '../../src/domain/schedule';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { shiftDate, toLocalDate } from '../../src/domain/dates';
 import { listMissions } from '../../src/domain/missions';

@@ -1,5 +1,4 @@
 import { AppText } from '../../components/common/AppText';
-import { Button } from '../../components/common/Button';
 import { SkyCard } from '../../components/common/Card';
 import { Icon } from '../../components/common/Icon';
 import { EmojiPicker, OptionGrid } from '../../components/common/OptionGrid';
@@ -85,6 +84,7 @@ export function ChildEditorScreen({ route, navigation }: ScreenProps<'ChildEdito
     <HeaderGradientContext value={getChildColor(values.color).gradient}>
       <EditorScreen
         form={form}
+        deletion={child && { title: t('child.delete'), deleteItem: () => deleteChild(child) }}
         title={t(childId ? 'child.editTitle' : 'child.newTitle')}
         headerContent={
           <SkyCard>
@@ -109,15 +109,6 @@ export function ChildEditorScreen({ route, navigation }: ScreenProps<'ChildEdito
           onChange={(avatar) => setField('avatar', avatar)}
         />
         <ColorPicker value={values.color} onChange={(color) => setField('color', color)} />
-        {child && (
-          <Button
-            title={t('child.delete')}
-            icon="trash-outline"
-            variant="danger"
-            size="small"
-            onPress={() => form.closeAfterWrite(() => deleteChild(child))}
-          />
-        )}
       </EditorScreen>
     </HeaderGradientContext>
   );

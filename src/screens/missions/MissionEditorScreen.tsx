@@ -44,6 +44,7 @@ export function MissionEditorScreen({ route }: ScreenProps<'MissionEditor'>) {
   return (
     <EditorScreen
       form={form}
+      deletion={mission && { title: t('mission.delete'), deleteItem: () => deleteMission(mission) }}
       title={t(missionId ? 'mission.editTitle' : 'mission.newTitle')}
       subtitle={onlyChild && t('mission.forChild', { name: onlyChild.name })}
     >
@@ -61,22 +62,13 @@ export function MissionEditorScreen({ route }: ScreenProps<'MissionEditor'>) {
         />
       )}
       {mission && (
-        <>
-          <Button
-            title={t('mission.archive')}
-            icon="archive-outline"
-            variant="secondary"
-            size="small"
-            onPress={() => form.closeAfterWrite(() => actions.archiveMission(mission.id))}
-          />
-          <Button
-            title={t('mission.delete')}
-            icon="trash-outline"
-            variant="danger"
-            size="small"
-            onPress={() => form.closeAfterWrite(() => deleteMission(mission))}
-          />
-        </>
+        <Button
+          title={t('mission.archive')}
+          icon="archive-outline"
+          variant="secondary"
+          size="small"
+          onPress={() => form.closeAfterWrite(() => actions.archiveMission(mission.id))}
+        />
       )}
     </EditorScreen>
   );

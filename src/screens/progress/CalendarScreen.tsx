@@ -43,7 +43,7 @@ function DayDetails({ childId, day }: { childId: string; day: CalendarDay }) {
             <Row
               key={mission.id}
               accessible
-              role="img"
+              role="group"
               aria-label={`${mission.title}, ${t(`dayState.${markState}`)}`}
             >
               <EmojiTile emoji={mission.icon} size={36} />

@@ -20,7 +20,7 @@ import { MissionProgressCard } from './MissionProgressCard';
 
 function Figure({ value, caption }: { value: number; caption: string }) {
   return (
-    <Column isFlexible isCentered accessible role="img" aria-label={`${value} ${caption}`}>
+    <Column isFlexible isCentered accessible role="group" aria-label={`${value} ${caption}`}>
       <AppText variant="title" color="onSky" isFixedSize>
         {value}
       </AppText>

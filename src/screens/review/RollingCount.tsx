@@ -27,7 +27,7 @@ export function RollingCount({ count, label }: { count: number; label: string })
   const animation = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.viewport}>
+    <View accessible role="group" aria-label={label} style={styles.viewport}>
       <Animated.View aria-hidden style={[{ height: (count + 1) * LINE_HEIGHT }, animation]}>
         {Array.from({ length: count + 1 }, (_, value) => (
           <AppText

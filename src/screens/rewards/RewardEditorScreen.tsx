@@ -1,4 +1,3 @@
-import { Button } from '../../components/common/Button';
 import { EmojiPicker } from '../../components/common/OptionGrid';
 import { rewardInputSchema } from '../../domain/inputs';
 import { DEFAULT_REWARD_ICON, REWARD_ICONS } from '../../domain/presets';
@@ -47,6 +46,7 @@ export function RewardEditorScreen({ route }: ScreenProps<'RewardEditor'>) {
   return (
     <EditorScreen
       form={form}
+      deletion={reward && { title: t('reward.delete'), deleteItem: () => deleteReward(reward.id) }}
       title={t(rewardId ? 'reward.editTitle' : 'reward.newTitle')}
       subtitle={t('reward.shared')}
     >
@@ -68,15 +68,6 @@ export function RewardEditorScreen({ route }: ScreenProps<'RewardEditor'>) {
         value={values.icon}
         onChange={(icon) => setField('icon', icon)}
       />
-      {rewardId && (
-        <Button
-          title={t('reward.delete')}
-          icon="trash-outline"
-          variant="danger"
-          size="small"
-          onPress={() => form.closeAfterWrite(() => deleteReward(rewardId))}
-        />
-      )}
     </EditorScreen>
   );
 }

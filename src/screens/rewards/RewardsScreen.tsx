@@ -24,7 +24,7 @@ function BalancePill({ balance }: { balance: number }) {
     <Row
       gap="xs"
       accessible
-      role="img"
+      role="group"
       aria-label={t('common.seeds', { count: balance })}
       style={styles.balance}
     >

@@ -46,7 +46,7 @@ export function ReminderSection() {
           title={t('reminder.toggle')}
           control={
             <Switch
-              aria-label={t('reminder.toggle')}
+              accessibilityLabel={t('reminder.toggle')}
               value={isEnabled}
               trackColor={{ false: colors.outline, true: colors.successFill }}
               thumbColor={colors.onSuccess}

@@ -10,11 +10,17 @@ interface Props {
   title: string;
   subtitle?: string;
   headerContent?: ReactNode;
-  form: { onSave: () => void; isSaving: boolean };
+  form: {
+    onSave: () => void;
+    isSaving: boolean;
+    closeAfterWrite: (writeChange: () => Promise<boolean>) => void;
+  };
+  /** `deleteItem` asks for confirmation, and resolves to true once the item is gone. */
+  deletion?: { title: string; deleteItem: () => Promise<boolean> };
   children: ReactNode;
 }
 
-export function EditorScreen({ title, subtitle, headerContent, form, children }: Props) {
+export function EditorScreen({ title, subtitle, headerContent, form, deletion, children }: Props) {
   const { t } = useI18n();
   return (
     <Screen
@@ -27,6 +33,15 @@ export function EditorScreen({ title, subtitle, headerContent, form, children }:
       footer={<Button title={t('common.save')} onPress={form.onSave} isBusy={form.isSaving} />}
     >
       {children}
+      {deletion && (
+        <Button
+          title={deletion.title}
+          icon="trash-outline"
+          variant="danger"
+          size="small"
+          onPress={() => form.closeAfterWrite(deletion.deleteItem)}
+        />
+      )}
     </Screen>
   );
 }

@@ -21,7 +21,7 @@ export function TodaySummary({ overview }: { overview: TodayOverview }) {
         </AppText>
         {total > 0 && <ProgressBar fraction={doneCount / total} trackColor="skyTrack" />}
       </Column>
-      <Row gap="xs" accessible role="img" aria-label={t('common.seeds', { count: balance })}>
+      <Row gap="xs" accessible role="group" aria-label={t('common.seeds', { count: balance })}>
         <SeedIcon size={38} />
         <Column>
           <AppText variant="title" color="onSky">
