@@ -17,9 +17,9 @@ export function getTextLength(text: string): number {
 }
 
 function createTextSchema(maxLength: number) {
-  // The first comparison avoids splitting a huge imported string into code points.
+  // A code point is one or two UTF-16 units, so only lengths between those bounds need counting.
   const isWithinLimit = (text: string) =>
-    text.length <= maxLength * 2 && getTextLength(text) <= maxLength;
+    text.length <= maxLength || (text.length <= maxLength * 2 && getTextLength(text) <= maxLength);
   return z.string().trim().min(1, reportAs('required')).refine(isWithinLimit, reportAs('tooLong'));
 }
 

@@ -244,6 +244,7 @@ export const en = {
     confirm: 'Redeem',
     celebrationTitle: 'Enjoy it, %{name}!',
     history: 'Redeemed',
+    showEarlier: 'Show earlier ones',
     undo: 'Undo',
     undoLabel: 'Undo: %{title}, %{date}',
     undoTitle: 'Undo “%{title}”?',

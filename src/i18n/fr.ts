@@ -256,6 +256,7 @@ export const fr: typeof en = {
     confirm: 'Échanger',
     celebrationTitle: 'Profites-en bien, %{name} !',
     history: 'Déjà obtenues',
+    showEarlier: 'Voir les précédentes',
     undo: 'Annuler',
     undoLabel: 'Annuler : %{title}, %{date}',
     undoTitle: 'Annuler « %{title} » ?',

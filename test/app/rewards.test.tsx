@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { listDatesEndingOn } from '../../src/domain/dates';
 import { readStoredData } from '../fakes/storeServices';
 import { createData, createFamily, YESTERDAY } from '../support/families';
 import {
@@ -62,6 +63,15 @@ test('a double tap on the confirmation redeems once', async () => {
   await press('Redeem for Léa');
   await doubleTap('Redeem');
   expect((await readStoredData(services)).redemptions).toHaveLength(1);
+});
+
+test('a long history shows its earlier redemptions on request', async () => {
+  const { builder, child, reward } = createRewardFamily(7, 1);
+  listDatesEndingOn(YESTERDAY, 7).forEach((date) => builder.addRedemption(child, reward, date));
+  await openRewards(builder.build());
+  expect(screen.getAllByRole('button', { name: /^Undo/ })).toHaveLength(5);
+  await press('Show earlier ones');
+  expect(getButton('Undo: Cake, 4 January')).toBeOnTheScreen();
 });
 
 describe('a redemption', () => {

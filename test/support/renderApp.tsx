@@ -18,7 +18,7 @@ export async function runInApp(runAction) {
   await advanceTime();
 }
 
-export async function launchApp(services) {
+async function launchApp(services) {
   render(<App services={services} />);
   await advanceTime();
   await advanceTime();
@@ -58,7 +58,7 @@ export const queryTab = (name) => screen.queryByRole(TAB_ROLE, { name });
 
 export const tapCounter = { count: 0 };
 
-export async function tapElement(element) {
+async function tapElement(element) {
   tapCounter.count += 1;
   await userEvent.press(element);
   await advanceTime();

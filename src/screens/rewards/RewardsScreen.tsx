@@ -1,5 +1,8 @@
+import { useState } from 'react';
+
 import { SeedIcon } from '../../components/artwork/SeedIcon';
 import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Row } from '../../components/common/Layout';
 import { ListScreen } from '../../components/common/ListScreen';
@@ -16,6 +19,9 @@ import { HeaderButton } from '../shared/HeaderButtons';
 import { useAppNavigation } from '../shared/useAppNavigation';
 import { RedemptionRow } from './RedemptionRow';
 import { RewardCard } from './RewardCard';
+
+const INITIAL_HISTORY_LENGTH = 5;
+const HISTORY_STEP = 50;
 
 function BalancePill({ balance }: { balance: number }) {
   const styles = useStyles();
@@ -42,6 +48,7 @@ export function RewardsScreen() {
   const navigation = useAppNavigation();
   const data = useFamilyData();
   const child = useSelectedChild();
+  const [historyLength, setHistoryLength] = useState(INITIAL_HISTORY_LENGTH);
   const rewards = listRewards(data);
   const redemptions = child ? listRedemptions(data, child.id) : [];
   const balance = child ? getBalance(data, child.id) : 0;
@@ -82,7 +89,18 @@ export function RewardsScreen() {
           {redemptions.length > 0 && <SectionLabel text={t('reward.history')} />}
         </>
       }
-      items={redemptions}
+      items={redemptions.slice(0, historyLength)}
+      after={
+        redemptions.length > historyLength && (
+          <Button
+            title={t('reward.showEarlier')}
+            icon="chevron-down"
+            variant="ghost"
+            size="small"
+            onPress={() => setHistoryLength(historyLength + HISTORY_STEP)}
+          />
+        )
+      }
       getKey={(redemption) => redemption.id}
       renderItem={(redemption) => <RedemptionRow redemption={redemption} />}
     />
