@@ -31,7 +31,7 @@ export function AppText({
       maxFontSizeMultiplier={isFixedSize ? fontScaleLimits.fixed : scaleLimit}
       style={[
         textStyle,
-        { color: colors[color], flexShrink: 1, maxWidth: '100%' },
+        { color: colors[color], flexShrink: 1, minWidth: 0, maxWidth: '100%' },
         isCentered && { textAlign: 'center' },
         style,
       ]}

@@ -42,7 +42,7 @@ export function CelebrationScreen({
       <ScrollView tabIndex={0} contentContainerStyle={styles.scrollContent}>
         <ContentColumn>
           <Column gap="xs" isCentered style={styles.summary}>
-            {renderIllustration(isShort || hasCards ? 130 : 210)}
+            {renderIllustration(isShort || hasCards ? 104 : 210)}
             <AppText
               style={styles.title}
               role="heading"
@@ -70,8 +70,8 @@ export function CelebrationScreen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  scrollContent: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.lg },
+  scrollContent: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.sm },
   title: { marginTop: spacing.sm },
-  summary: { paddingBottom: spacing.md },
+  summary: { paddingBottom: spacing.xs },
   footer: { paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

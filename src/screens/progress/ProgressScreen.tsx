@@ -24,7 +24,7 @@ function Figure({ value, caption }: { value: number; caption: string }) {
       <AppText variant="title" color="onSky" isFixedSize>
         {value}
       </AppText>
-      <AppText variant="caption" color="onSkySecondary" isCentered isFixedSize>
+      <AppText variant="caption" color="onSky" isCentered isFixedSize>
         {caption}
       </AppText>
     </Column>
@@ -43,7 +43,7 @@ function HistoryButtons() {
       />
       <HeaderButton
         title={t('gallery.open')}
-        icon="flower"
+        icon="flower-outline"
         hasVisibleTitle
         onPress={() => navigation.navigate('Gallery')}
       />

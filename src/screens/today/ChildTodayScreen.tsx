@@ -44,7 +44,7 @@ function MissionTile({ overview: { mission, todayState }, speakText, onPress }: 
         onPress={onPress}
       >
         <Emoji emoji={mission.icon} size={56} />
-        <AppText variant="cardTitle" isCentered isFixedSize>
+        <AppText variant="cardTitle" isCentered isFixedSize style={styles.title}>
           {mission.title}
         </AppText>
         <TodayStateBadge isDone={isDone} />
@@ -122,7 +122,8 @@ export function ChildTodayScreen() {
 
 const styles = StyleSheet.create({
   cell: { flexGrow: 1 },
-  tile: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-between', gap: spacing.xs },
+  tile: { flexGrow: 1, alignItems: 'center', gap: spacing.xs },
+  title: { flexGrow: 1 },
   thumb: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   speaker: { position: 'absolute', top: 0, right: 0 },
 });

@@ -27,7 +27,7 @@ export function TodaySummary({ overview }: { overview: TodayOverview }) {
           <AppText variant="title" color="onSky">
             {balance}
           </AppText>
-          <AppText variant="caption" color="onSkySecondary" isFixedSize>
+          <AppText variant="caption" color="onSky" isFixedSize>
             {t('common.seedUnit', { count: balance })}
           </AppText>
         </Column>
