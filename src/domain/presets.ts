@@ -11,13 +11,13 @@ export const AVATARS = splitEmoji(`
 `);
 
 export const MISSION_ICONS = splitEmoji(`
-  🪥 🛁 🧼 🚽 👕 👟
-  🛏️ 🧸 🧺 🧹 🍽️ 🥦
-  🎒 📖 ✏️ 🎹 🐱 🐶
-  🪴 ♻️ 💧 ⚽ 💛 😴
-  🚿 💇 🧦 🧥 🧤 👖
-  🥣 🍎 🥪 🍳 🧽 🗑️
-  📚 🧮 🎨 🚲 🐟 🐹
+  ⭐ 🪥 🛁 🧼 🚽 👕
+  👟 🛏️ 🧸 🧺 🧹 🍽️
+  🥦 🎒 📖 ✏️ 🎹 🐱
+  🐶 🪴 ♻️ 💧 ⚽ 💛
+  😴 🚿 💇 🧦 🧥 🧤
+  👖 🥣 🍎 🥪 🍳 🧽
+  🗑️ 📚 🧮 🎨 🚲 🐟
   🤝 🙏 🧘 📵 ⏰ 🌙
 `);
 
@@ -29,5 +29,5 @@ export const REWARD_ICONS = splitEmoji(`
 `);
 
 export const DEFAULT_AVATAR = '🦊';
-export const DEFAULT_MISSION_ICON = '🪥';
+export const DEFAULT_MISSION_ICON = '⭐';
 export const DEFAULT_REWARD_ICON = '🎁';
