@@ -1,5 +1,5 @@
 import type { ChangeContext, ChangeResult } from './change';
-import { listChildren, updateChild } from './children';
+import { hasAllChildren, listChildren, updateChild } from './children';
 import { countDaysBetween, shiftDate, type LocalDate } from './dates';
 import { REPEAT_PERIOD_DAYS } from './daysOff';
 import type { AbsenceInput } from './inputs';
@@ -75,9 +75,7 @@ export function addAbsence(
   { childIds, ...period }: AbsenceInput,
   { today, createId }: ChangeContext,
 ): ChangeResult {
-  if (!childIds.every((childId) => findById(data.children, childId))) {
-    return createFailure('notFound');
-  }
+  if (!hasAllChildren(data, childIds)) return createFailure('notFound');
   if (!hasValidLength(period) || period.startDate < getReviewWindowStart(today)) {
     return createFailure('invalidDateRange');
   }

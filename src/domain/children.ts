@@ -16,6 +16,10 @@ export function getSelectedChild(
   return findById(data.children, selectedChildId) ?? listChildren(data)[0];
 }
 
+export function hasAllChildren(data: FamilyData, childIds: string[]): boolean {
+  return childIds.every((childId) => findById(data.children, childId));
+}
+
 export function addChild(
   data: FamilyData,
   input: ChildInput,

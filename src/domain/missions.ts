@@ -1,4 +1,5 @@
 import type { ChangeContext, ChangeResult } from './change';
+import { hasAllChildren } from './children';
 import type { MissionInput } from './inputs';
 import { applyOrder, findById, getNextOrder, sortByOrder, updateById } from './records';
 import { createFailure, createSuccess } from './result';
@@ -29,9 +30,7 @@ export function addMission(
   { childIds, title, icon, weekdays }: MissionInput,
   context: ChangeContext,
 ): ChangeResult {
-  if (!childIds.every((childId) => findById(data.children, childId))) {
-    return createFailure('notFound');
-  }
+  if (!hasAllChildren(data, childIds)) return createFailure('notFound');
   const addedMissions = childIds.map((childId): Mission => ({
     id: context.createId(),
     childId,

@@ -1,4 +1,4 @@
-/** Emoji 13 or older, so that every supported phone can draw them. */
+// Every preset is Emoji 13 or older, so that every supported phone can draw it.
 function splitEmoji(rows: string): string[] {
   return rows.trim().split(/\s+/);
 }

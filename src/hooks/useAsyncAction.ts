@@ -1,18 +1,18 @@
 import { useRef, useState } from 'react';
 
 /** Ignores calls while one is running. The ref catches a second tap that precedes the next render. */
-export function useAsyncAction<Parameters extends unknown[]>(
-  runAction: (...parameters: Parameters) => Promise<unknown>,
+export function useAsyncAction<Arguments extends unknown[]>(
+  runAction: (...actionArguments: Arguments) => Promise<unknown>,
 ) {
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 
-  async function run(...parameters: Parameters): Promise<void> {
+  async function run(...actionArguments: Arguments): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
     try {
-      await runAction(...parameters);
+      await runAction(...actionArguments);
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);

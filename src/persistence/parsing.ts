@@ -9,6 +9,7 @@ export const APP_ID = 'routine-missions';
 const DATE_FORMATS = ['date', 'datetime', 'regex'];
 
 const headerSchema = z.looseObject({ app: z.literal(APP_ID) });
+const versionSchema = z.object({ schemaVersion: z.int().min(1) });
 
 export function parseJson(text: string): unknown {
   try {
@@ -41,7 +42,7 @@ export function parseVersionedText<Value>(text: string, schema: z.ZodType<Value>
   const header = headerSchema.safeParse(parseJson(text));
   if (!header.success) throw new ReadError('wrongApp', `app is not "${APP_ID}"`);
 
-  const { schemaVersion } = validateValue(z.object({ schemaVersion: z.int().min(1) }), header.data);
+  const { schemaVersion } = validateValue(versionSchema, header.data);
   if (schemaVersion > SCHEMA_VERSION) {
     throw new ReadError(
       'newerVersion',

@@ -16,7 +16,7 @@ interface Props {
   messages: string[];
   footer: ReactNode;
   /** Shrinks the illustration, to keep several cards in view. */
-  hasCards?: boolean;
+  hasManyCards?: boolean;
   children?: ReactNode;
 }
 
@@ -25,7 +25,7 @@ export function CelebrationScreen({
   title,
   messages,
   footer,
-  hasCards,
+  hasManyCards,
   children,
 }: Props) {
   const { gradients } = useTheme();
@@ -42,7 +42,7 @@ export function CelebrationScreen({
       <ScrollView tabIndex={0} contentContainerStyle={styles.scrollContent}>
         <ContentColumn>
           <Column gap="xs" isCentered style={styles.summary}>
-            {renderIllustration(isShort || hasCards ? 104 : 210)}
+            {renderIllustration(isShort || hasManyCards ? 104 : 210)}
             <AppText
               style={styles.title}
               role="heading"

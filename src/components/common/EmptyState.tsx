@@ -7,7 +7,7 @@ import { Plant } from '../artwork/Plant';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Emoji } from './Emoji';
-import type { IconName } from './Icon';
+
 import { Column } from './Layout';
 import { Tile } from './Tile';
 
@@ -19,7 +19,7 @@ interface Props {
   stage?: PlantStage;
   /** For a state that has more content under it. */
   isCompact?: boolean;
-  action?: { title: string; onPress: () => void; icon?: IconName };
+  action?: { title: string; onPress: () => void };
 }
 
 export function EmptyState({ title, message, emoji, stage = 'seed', isCompact, action }: Props) {

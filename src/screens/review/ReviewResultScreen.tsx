@@ -74,7 +74,7 @@ export function ReviewResultScreen({ route, navigation }: ScreenProps<'ReviewRes
   return (
     <CelebrationScreen
       renderIllustration={renderIllustration}
-      hasCards={eligibleMissions.length + (targetReward ? 1 : 0) > 1}
+      hasManyCards={eligibleMissions.length + (targetReward ? 1 : 0) > 1}
       title={t(earnedCount > 0 ? 'review.earnedTitle' : noGainTitle, { name: child.name })}
       messages={[
         doneCount > 0 ? t('review.balance', { count: balance }) : t('review.noSeedMessage'),

@@ -13,6 +13,7 @@ import { useChild, useFamilyData, useIsChildView, useToday } from '../../hooks/s
 import { useServices } from '../../hooks/useAppStore';
 import { useI18n } from '../../hooks/useI18n';
 import type { ScreenProps } from '../../navigation/routes';
+import { DayOffState } from '../shared/DayOffState';
 import { CloseButton } from '../shared/HeaderButtons';
 import { useDiscardConfirmation } from '../shared/useDiscardGuard';
 import { FinishReviewButton } from './FinishReviewButton';
@@ -33,7 +34,7 @@ function useReviewTitle(date: LocalDate): string {
 function NothingToReviewState({ isDayOff }: { isDayOff: boolean }) {
   const { t } = useI18n();
   return isDayOff ? (
-    <EmptyState emoji="🌙" title={t('today.dayOffTitle')} message={t('today.dayOffMessage')} />
+    <DayOffState />
   ) : (
     <EmptyState
       emoji="🌤️"

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Switch } from 'react-native';
 
 import { Banner } from '../../components/common/Banner';
@@ -6,6 +5,7 @@ import { Section } from '../../components/common/Section';
 import { RowGroup, SettingsRow } from '../../components/common/SettingsRow';
 import { useActions, useAppState, useServices } from '../../hooks/useAppStore';
 import { useI18n } from '../../hooks/useI18n';
+import { usePendingValue } from '../../hooks/usePendingValue';
 import { useTheme } from '../../theme/useTheme';
 import { useSystemSettings } from './useSystemSettings';
 
@@ -18,16 +18,12 @@ export function ReminderSection() {
   const settings = useAppState((state) => state.data.settings);
   const isBlocked = useAppState((state) => state.isReminderBlocked);
   const uses24HourClock = useAppState((state) => state.locale.uses24HourClock);
-  // A controlled switch or wheel would jump back while its change waits in the write queue.
-  const [draft, setDraft] = useState<Parameters<typeof updateReminder>[0] | null>(null);
+  const [draft, holdDuringWrite] = usePendingValue<Parameters<typeof updateReminder>[0]>();
   const isEnabled = draft?.reminderEnabled ?? (settings.reminderEnabled && !isBlocked);
   const time = draft?.reminderTime ?? settings.reminderTime;
 
-  async function changeReminder(fields: NonNullable<typeof draft>) {
-    const nextDraft = { ...draft, ...fields };
-    setDraft(nextDraft);
-    await updateReminder(fields);
-    setDraft((latestDraft) => (latestDraft === nextDraft ? null : latestDraft));
+  function changeReminder(fields: NonNullable<typeof draft>) {
+    return holdDuringWrite({ ...draft, ...fields }, () => updateReminder(fields));
   }
 
   return (

@@ -45,7 +45,7 @@ export function FormTextField<Values extends FieldValues, Input>({
   const { t } = useI18n();
   const { inputProps, error } = useTextInput(control, name);
   const { label, required, maxLength } = FIELDS[name];
-  const errorKey = error?.message === 'tooLong' ? 'inputError.tooLong' : required;
+  const errorKey = error?.type === 'too_small' ? required : 'inputError.tooLong';
   return (
     <TextField
       label={t(label)}

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, {
@@ -14,6 +14,7 @@ import { ListBlock } from '../../components/common/ListScreen';
 import { ScreenFrame, type ScreenFrameProps } from '../../components/common/ScreenFrame';
 import { useServices } from '../../hooks/useAppStore';
 import { useI18n } from '../../hooks/useI18n';
+import { usePendingValue } from '../../hooks/usePendingValue';
 import { shadows, sizes, spacing } from '../../theme/spacing';
 
 const CELL_ANIMATIONS = { opacity: 1 };
@@ -91,9 +92,8 @@ interface Props extends ScreenFrameProps {
 /** A list that is reordered by dragging, or by a screen reader's move actions. */
 export function ReorderScreen({ items, saveOrder, after, ...frameProps }: Props) {
   const { t } = useI18n();
-  // Holds the dropped order during its write. A failed write falls back to `items`.
-  const [draftItems, setDraftItems] = useState<ReorderItem[] | null>(null);
-  const displayedItems = draftItems ?? items;
+  const [pendingItems, holdDuringWrite] = usePendingValue<ReorderItem[]>();
+  const displayedItems = pendingItems ?? items;
   // Activating on vertical movement only leaves the iOS swipe back free.
   const panGesture = useMemo(
     () =>
@@ -106,12 +106,11 @@ export function ReorderScreen({ items, saveOrder, after, ...frameProps }: Props)
   async function moveItem(from: number, to: number) {
     const reorderedItems = reorderItems(displayedItems, from, to);
     const title = reorderedItems[to]?.title ?? '';
-    setDraftItems(reorderedItems);
+
     AccessibilityInfo.announceForAccessibility(
       t('common.moved', { title, position: to + 1, total: items.length }),
     );
-    await saveOrder(reorderedItems.map((item) => item.id));
-    setDraftItems((latestDraft) => (latestDraft === reorderedItems ? null : latestDraft));
+    await holdDuringWrite(reorderedItems, () => saveOrder(reorderedItems.map((item) => item.id)));
   }
 
   return (
