@@ -48,13 +48,11 @@ async function restoreSchedule(core: StoreCore): Promise<Settings> {
 export async function writeDataWithReminder(core: StoreCore, data: FamilyData): Promise<boolean> {
   const settings = await applySchedule(core, data.settings, 'request');
   const isReminderBlocked = data.settings.reminderEnabled && !settings.reminderEnabled;
-  if (await core.writeData({ ...data, settings })) {
-    core.store.setState({ isReminderBlocked });
-    return true;
-  }
-  await restoreSchedule(core);
-  core.reportError('writeFailed');
-  return false;
+  const isSaved = await core.writeData({ ...data, settings });
+  if (isSaved) core.store.setState({ isReminderBlocked });
+  else await restoreSchedule(core);
+  core.reportWriteOutcome(isSaved);
+  return isSaved;
 }
 
 /** Android drops alarms on a force stop and keeps their old instant after a time zone change. */

@@ -46,6 +46,11 @@ export function createStoreCore(services: StoreServices) {
     store.setState({ actionError: { code } });
   }
 
+  /** For a change that the user asked for: its success also clears the error of an earlier attempt. */
+  function reportWriteOutcome(isSaved: boolean): void {
+    store.setState({ actionError: isSaved ? null : { code: 'writeFailed' } });
+  }
+
   /** Publishes `data` only after it is written. Call it from inside a queued task. */
   async function writeData(data: FamilyData): Promise<boolean> {
     try {
@@ -53,7 +58,7 @@ export function createStoreCore(services: StoreServices) {
     } catch {
       return false;
     }
-    store.setState({ data, isFirstLaunch: false, loadError: null, actionError: null });
+    store.setState({ data, isFirstLaunch: false, loadError: null });
     return true;
   }
 
@@ -74,12 +79,21 @@ export function createStoreCore(services: StoreServices) {
         return false;
       }
       const isSaved = result.value === data || (await writeData(result.value));
-      if (!isSaved) reportError('writeFailed');
+      reportWriteOutcome(isSaved);
       return isSaved;
     });
   }
 
-  return { services, store, repository, enqueueTask, reportError, writeData, commitChange };
+  return {
+    services,
+    store,
+    repository,
+    enqueueTask,
+    reportError,
+    reportWriteOutcome,
+    writeData,
+    commitChange,
+  };
 }
 
 export type StoreCore = ReturnType<typeof createStoreCore>;

@@ -71,6 +71,15 @@ test('"Every other week" covers seven days from the chosen date', async () => {
   ]);
 });
 
+test('tapping the selected frequency again keeps the chosen range', async () => {
+  await openDaysOff(createData());
+  await press('Add days off');
+  await toggle('Wednesday 13 January');
+  await toggle('Friday 15 January');
+  await choose('Once');
+  expect(getHeading('13 to 15 January')).toBeOnTheScreen();
+});
+
 test('a date before the review window cannot be chosen', async () => {
   await openDaysOff(createData());
   await press('Add days off');

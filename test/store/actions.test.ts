@@ -76,6 +76,13 @@ test('undoing the oldest redemption rewrites one page', async () => {
   expect(services.storage.listWrites().filter(({ key }) => key.includes(':page:'))).toHaveLength(1);
 });
 
+test('rescheduling the reminder on return to the foreground keeps a visible error', async () => {
+  const { store } = await createSimulation(createFamily().builder.build({ reminderEnabled: true }));
+  store.actions.reportError('exportFailed');
+  await store.actions.handleForeground();
+  expect(store.getState().actionError).toEqual({ code: 'exportFailed' });
+});
+
 test('a launch with the reminder off writes nothing', async () => {
   expect((await createSimulation(YEAR_FAMILY)).services.storage.listWrites()).toEqual([]);
 });

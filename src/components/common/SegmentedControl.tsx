@@ -24,7 +24,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Pro
             role="radio"
             label={option.title}
             aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => !isSelected && onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
             <AppText
